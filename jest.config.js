@@ -1,0 +1,13 @@
+const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: "unit",
+      testMatch: ["<rootDir>/{lib,dev,components}/**/*.test.ts"],
+      transformIgnorePatterns: ["/node_modules/(?!nanoid/)"],
+      moduleNameMapper,
+    },
+  ],
+};
