@@ -5,7 +5,7 @@ module.exports = {
   projects: [
     {
       displayName: "unit",
-      testMatch: ["<rootDir>/{lib,dev,components}/**/*.test.ts"],
+      testMatch: ["<rootDir>/{lib,components,tests/content}/**/*.test.ts"],
       transformIgnorePatterns: ["/node_modules/(?!nanoid/)"],
       moduleNameMapper,
     },
