@@ -31,5 +31,6 @@ export function findPreviousResult(results: Result[], result: Result): Result | 
   const attempts = listProfileResults(results, result.profileId).filter(
     ({ testId, testVersion }) => testId === result.testId && testVersion === result.testVersion,
   );
-  return attempts[attempts.findIndex(({ id }) => id === result.id) + 1];
+  const resultIndex = attempts.findIndex(({ id }) => id === result.id);
+  return resultIndex === -1 ? undefined : attempts[resultIndex + 1];
 }
