@@ -90,5 +90,7 @@ function parseSource<Output>(schema: z.ZodType<Output>, json: unknown, location:
     return parsed.data;
   }
   const issue = requireValue(parsed.error.issues[0], "the first validation issue");
-  throw new DefinitionError(location, issue.path.join("."), issue.message);
+  const path =
+    issue.code === "unrecognized_keys" ? [...issue.path, issue.keys.join(", ")] : issue.path;
+  throw new DefinitionError(location, path.join("."), issue.message);
 }
