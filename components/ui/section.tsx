@@ -1,0 +1,21 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "@/lib/theme/layout";
+
+import { AppText } from "./app-text";
+
+type SectionProps = { title: string; children: ReactNode };
+
+export function Section({ title, children }: SectionProps): ReactElement {
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: SPACING.sm, marginTop: SPACING.sm } });

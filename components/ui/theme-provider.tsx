@@ -1,0 +1,24 @@
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { useEffect, type ReactElement, type ReactNode } from "react";
+
+import type { AppSettings } from "@/lib/domain/records";
+import { ThemeContext, useResolvedTheme } from "@/lib/theme/theme-context";
+
+type ThemeProviderProps = { theme: AppSettings["theme"]; children: ReactNode };
+
+/** Provides the colors of `theme`, and applies them to the status bar and the root view. */
+export function ThemeProvider({ theme, children }: ThemeProviderProps): ReactElement {
+  const colors = useResolvedTheme(theme);
+
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.background);
+  }, [colors.background]);
+
+  return (
+    <ThemeContext value={colors}>
+      <StatusBar style={colors.scheme === "dark" ? "light" : "dark"} />
+      {children}
+    </ThemeContext>
+  );
+}
