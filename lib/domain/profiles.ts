@@ -1,33 +1,6 @@
 import type { AppData } from "./app-data";
 import type { Profile } from "./records";
 
-export const AVATARS = [
-  "🦊",
-  "🐼",
-  "🦉",
-  "🐙",
-  "🐯",
-  "🐸",
-  "🐨",
-  "🦁",
-  "🐧",
-  "🦄",
-  "🐢",
-  "🐝",
-  "🐬",
-  "🦋",
-  "🌻",
-  "🌵",
-  "🍀",
-  "🌙",
-  "🚀",
-  "🎸",
-  "🎨",
-  "⚽",
-  "🎧",
-  "📚",
-] as const;
-
 export type ProfileInput = Pick<Profile, "name" | "avatar">;
 
 export function sortProfilesByName(profiles: Profile[]): Profile[] {

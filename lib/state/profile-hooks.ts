@@ -1,8 +1,6 @@
 import { TEST_DEFINITIONS } from "@/lib/catalog";
-import type { TestDefinition } from "@/lib/domain/definition-schema";
 import { listProfileResults } from "@/lib/domain/history";
 import type { Profile, Result } from "@/lib/domain/records";
-import { requireValue } from "@/lib/domain/require-value";
 import { getTestProgress, type TestProgress } from "@/lib/domain/test-progress";
 
 import { requireActiveProfile } from "./selectors";
@@ -27,7 +25,7 @@ export function useProgressList(): TestProgress[] {
   return TEST_DEFINITIONS.map((definition) => getTestProgress(definition, id, sessions, results));
 }
 
-export function useTestProgress({ id }: TestDefinition): TestProgress {
-  const progress = useProgressList().find(({ definition }) => definition.id === id);
-  return requireValue(progress, `the progress of test "${id}"`);
+/** Returns `undefined` if `testId`, which comes from a route parameter, names no test. */
+export function useTestProgress(testId: string): TestProgress | undefined {
+  return useProgressList().find(({ definition }) => definition.id === testId);
 }

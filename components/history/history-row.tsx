@@ -1,0 +1,91 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useRef, type ReactElement } from "react";
+import { Pressable, StyleSheet } from "react-native";
+import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+
+import { AppText } from "@/components/ui/app-text";
+import { Card } from "@/components/ui/card";
+import { EmojiTile } from "@/components/ui/emoji-tile";
+import { MediaRow } from "@/components/ui/media-row";
+import { formatShortDate } from "@/lib/domain/date-format";
+import type { TestDefinition } from "@/lib/domain/definition-schema";
+import type { Result } from "@/lib/domain/records";
+import { formatHeading, getResultHeading } from "@/lib/domain/result-rules";
+import { CORNERS, SPACING } from "@/lib/theme/layout";
+import { useThemeColors } from "@/lib/theme/theme-context";
+
+import { DeleteUnderlay } from "./delete-underlay";
+
+const DELETE_SWIPE_DISTANCE = 96;
+const ACCESSIBILITY_ACTIONS = [{ name: "delete", label: "Delete result" }];
+
+export type ResultCallbacks = {
+  onOpen: (resultId: string) => void;
+  onDelete: (resultId: string) => void;
+};
+
+type HistoryRowProps = ResultCallbacks & { definition: TestDefinition; result: Result };
+
+export function HistoryRow({
+  definition,
+  result,
+  onOpen,
+  onDelete,
+}: HistoryRowProps): ReactElement {
+  const colors = useThemeColors();
+  // The row follows the pointer during a swipe, so releasing it would also count as a press.
+  const isSwipingRef = useRef(false);
+  const title = formatHeading(getResultHeading(definition, result));
+  const subtitle = `${definition.title} · ${formatShortDate(result.completedAt)}`;
+  const deleteResult = (): void => onDelete(result.id);
+
+  function setIsSwiping(isSwiping: boolean): void {
+    isSwipingRef.current = isSwiping;
+  }
+
+  function openResult(): void {
+    if (!isSwipingRef.current) {
+      onOpen(result.id);
+    }
+  }
+
+  return (
+    <Swipeable
+      renderRightActions={() => <DeleteUnderlay />}
+      rightThreshold={DELETE_SWIPE_DISTANCE}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
+      onSwipeableWillOpen={deleteResult}
+      containerStyle={styles.swipeable}
+    >
+      <Pressable
+        role="button"
+        aria-label={`${title}, ${subtitle}`}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={deleteResult}
+        onPress={openResult}
+        onLongPress={deleteResult}
+      >
+        {({ pressed }) => (
+          // The pressed row stays opaque, because the red underlay is behind it.
+          <Card style={[styles.card, pressed && { backgroundColor: colors.surfaceRaised }]}>
+            <MediaRow
+              leading={<EmojiTile emoji={definition.emoji} hue={definition.hue} />}
+              trailing={<ChevronRight aria-hidden size={20} color={colors.textSecondary} />}
+            >
+              <AppText variant="label">{title}</AppText>
+              <AppText variant="caption" tone="secondary">
+                {subtitle}
+              </AppText>
+            </MediaRow>
+          </Card>
+        )}
+      </Pressable>
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  swipeable: { ...CORNERS.card, marginBottom: SPACING.xs },
+  card: { padding: SPACING.sm },
+});
