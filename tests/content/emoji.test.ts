@@ -1,5 +1,5 @@
 import { getOccupations, TEST_DEFINITIONS } from "@/lib/catalog";
-import { AVATARS } from "@/lib/domain/profiles";
+import { AVATARS } from "@/lib/domain/avatars";
 
 /** Sequences are excluded, because later Emoji versions add sequences of old code points. */
 const SINGLE_EMOJI = /^(\p{Emoji_Presentation}|\p{Emoji}\uFE0F)$/u;
@@ -17,8 +17,9 @@ const emojiOwners = [
   ...TEST_DEFINITIONS.flatMap(({ scales }) => scales),
   ...items.flatMap(({ options }) => options),
   ...getOccupations(),
+  ...AVATARS,
 ];
-const allEmoji = [...emojiOwners.map(({ emoji }) => emoji), ...AVATARS];
+const allEmoji = emojiOwners.map(({ emoji }) => emoji);
 
 test("each emoji is one code point with emoji presentation", () => {
   expect(allEmoji.filter((emoji) => !SINGLE_EMOJI.test(emoji))).toEqual([]);
