@@ -109,6 +109,7 @@ describe("isSessionValid", () => {
   });
 
   test.each([
+    ["a negative index", { currentIndex: -1 }],
     ["an index after the last item", { currentIndex: 20 }],
     ["an unknown item id", { answers: { x01: 3 } }],
     ["a value that the binary item lacks", { answers: { f13: 3 } }],

@@ -35,7 +35,7 @@ export function isSessionValid(session: Session, definition: TestDefinition): bo
       .find((item) => item.id === itemId)
       ?.options.some((option) => option.value === value),
   );
-  return hasValidAnswers && session.currentIndex < definition.items.length;
+  return hasValidAnswers && definition.items[session.currentIndex] !== undefined;
 }
 
 /** Adds an empty session, and abandons the profile's session in progress for the same test. */

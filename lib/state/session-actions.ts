@@ -5,6 +5,7 @@ import type { Session } from "@/lib/domain/records";
 import {
   completeSession,
   findSessionInProgress,
+  isSessionValid,
   replaceSession,
   startSession,
 } from "@/lib/domain/sessions";
@@ -40,6 +41,10 @@ export function createSessionActions({ getState, commitChanges }: ActionContext)
   }
 
   function saveSession(session: Session): void {
+    // The next launch would skip an invalid session, and all of its answers with it.
+    if (!isSessionValid(session, getTestDefinition(session.testId))) {
+      return;
+    }
     commitChanges({
       data: replaceSession(getState().data, { ...session, updatedAt: createTimestamp() }),
     });
