@@ -8,8 +8,11 @@ export const OUTER_RADIUS = CHART_RADIUS - 1;
 /** The second facet of a ray is drawn at this opacity, which shades it on any background. */
 export const SHADED_FACET_OPACITY = 0.68;
 
-/** The distance from a ray's base to its side vertices, relative to its length. */
-const SIDE_VERTEX_RATIO = 0.42;
+/** The position of a ray's widest point, relative to its length. */
+const WIDEST_POINT_RATIO = 0.4;
+
+/** Half of the space between two adjacent full-size rays, relative to the inner radius. */
+const RAY_MARGIN_RATIO = 0.3;
 
 type Point = { x: number; y: number };
 
@@ -37,15 +40,19 @@ export function getRayAngle(index: number, count: number): number {
 /** The SVG paths of the two triangular facets that form one kite-shaped ray. */
 export function buildRayFacets({ index, count, ratio, innerRadius }: Ray): [string, string] {
   const angle = getRayAngle(index, count);
-  const length = (OUTER_RADIUS - innerRadius) * ratio;
+  const fullLength = OUTER_RADIUS - innerRadius;
+  const fullHalfWidth =
+    (innerRadius + fullLength * WIDEST_POINT_RATIO) * Math.tan(Math.PI / count) -
+    innerRadius * RAY_MARGIN_RATIO;
   const base = getPolarPoint(angle, innerRadius);
-  const tip = getPolarPoint(angle, length, base);
+  const tip = getPolarPoint(angle, fullLength * ratio, base);
+  const widestPoint = getPolarPoint(angle, fullLength * ratio * WIDEST_POINT_RATIO, base);
 
   function buildFacet(angleOffset: number): string {
-    const side = getPolarPoint(angle + angleOffset, length * SIDE_VERTEX_RATIO, base);
+    const side = getPolarPoint(angle + angleOffset, fullHalfWidth * ratio, widestPoint);
     return `M${formatPoint(base)} L${formatPoint(side)} L${formatPoint(tip)} Z`;
   }
-  return [buildFacet(-Math.PI / count), buildFacet(Math.PI / count)];
+  return [buildFacet(-Math.PI / 2), buildFacet(Math.PI / 2)];
 }
 
 /** The SVG path from `startScore` to `endScore` on a half circle that spans the scores 0 to 100. */

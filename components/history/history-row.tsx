@@ -11,7 +11,7 @@ import { formatShortDate } from "@/lib/domain/date-format";
 import type { TestDefinition } from "@/lib/domain/definition-schema";
 import type { Result } from "@/lib/domain/records";
 import { formatHeading, getResultHeading } from "@/lib/domain/result-rules";
-import { CORNERS, SPACING } from "@/lib/theme/layout";
+import { CORNERS, SPACING, useWindowLayout } from "@/lib/theme/layout";
 import { useThemeColors } from "@/lib/theme/theme-context";
 
 import { DeleteUnderlay } from "./delete-underlay";
@@ -33,6 +33,7 @@ export function HistoryRow({
   onDelete,
 }: HistoryRowProps): ReactElement {
   const colors = useThemeColors();
+  const { isSingleColumn } = useWindowLayout();
   // The row follows the pointer during a swipe, so releasing it would also count as a press.
   const isSwipingRef = useRef(false);
   const title = formatHeading(getResultHeading(definition, result));
@@ -70,7 +71,9 @@ export function HistoryRow({
           // The pressed row stays opaque, because the red underlay is behind it.
           <Card style={[styles.card, pressed && { backgroundColor: colors.surfaceRaised }]}>
             <MediaRow
-              leading={<EmojiTile emoji={definition.emoji} hue={definition.hue} />}
+              leading={
+                !isSingleColumn && <EmojiTile emoji={definition.emoji} hue={definition.hue} />
+              }
               trailing={<ChevronRight aria-hidden size={20} color={colors.textSecondary} />}
             >
               <AppText variant="label">{title}</AppText>

@@ -37,7 +37,8 @@ export function UpNextCard(props: UpNextCardProps): ReactElement {
   const completedCount = progressList.filter(({ latestResult }) => latestResult).length;
   const rays = progressList.map((progress) => ({
     hue: progress.definition.hue,
-    ratio: getCompletionRatio(progress),
+    // The square root makes the area of a ray, not its length, proportional to the progress.
+    ratio: Math.sqrt(getCompletionRatio(progress)),
   }));
   return (
     <Card highlightHue="violet" style={!isSingleColumn && styles.row}>

@@ -13,6 +13,9 @@ import { formatTestLength } from "@/lib/domain/duration";
 import { SPACING, useWindowLayout } from "@/lib/theme/layout";
 import { useHueColors } from "@/lib/theme/theme-context";
 
+/** A hint is plainer than a label, so the tags show the hints if all of them are this short. */
+const MAX_TAG_LENGTH = 14;
+
 type TestOverviewProps = {
   definition: TestDefinition;
   /** Rendered between the title and the description. */
@@ -22,7 +25,14 @@ type TestOverviewProps = {
 export function TestOverview({ definition, children }: TestOverviewProps): ReactElement {
   const { isCompact } = useWindowLayout();
   const hueColors = useHueColors(definition.hue);
-  const scaleTags = definition.scales.map(({ label, emoji, hue }) => ({ label, emoji, hue }));
+  const hasShortHints = definition.scales.every(
+    ({ hint }) => hint && hint.length <= MAX_TAG_LENGTH,
+  );
+  const scaleTags = definition.scales.map(({ label, hint = label, emoji, hue }) => ({
+    label: hasShortHints ? hint : label,
+    emoji,
+    hue,
+  }));
   return (
     <>
       <View style={styles.hero}>

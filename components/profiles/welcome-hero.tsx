@@ -10,7 +10,7 @@ const FEATURE_LABELS = ["Free", "No account", "Stays on this phone"];
 
 /** The Profile Picker's empty state, which is the first screen of a new install. */
 export function WelcomeHero(): ReactElement {
-  const { isCompact } = useWindowLayout();
+  const { isCompact, isSingleColumn } = useWindowLayout();
   return (
     <>
       <View style={styles.hero}>
@@ -18,7 +18,12 @@ export function WelcomeHero(): ReactElement {
         <AppText role="heading" variant="display" style={styles.title}>
           Sevenways
         </AppText>
-        <AppText variant="body" tone="secondary" isCentered style={styles.tagline}>
+        <AppText
+          variant="body"
+          tone="secondary"
+          isCentered
+          style={[styles.tagline, !isSingleColumn && styles.twoLines]}
+        >
           Seven short tests to find work that fits you.
         </AppText>
         <TagList isCentered tags={FEATURE_LABELS.map((label) => ({ label, hue: "violet" }))} />
@@ -43,5 +48,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xl,
   },
   title: { marginTop: SPACING.xl },
-  tagline: { maxWidth: 220, marginTop: SPACING.xs, marginBottom: SPACING.lg },
+  twoLines: { maxWidth: 220 },
+  tagline: { marginTop: SPACING.xs, marginBottom: SPACING.lg },
 });

@@ -5,6 +5,7 @@ import { EmojiTile } from "@/components/ui/emoji-tile";
 import { MediaRow } from "@/components/ui/media-row";
 import { SplitRow } from "@/components/ui/split-row";
 import type { ScaleScore } from "@/lib/domain/scale-scores";
+import { useWindowLayout } from "@/lib/theme/layout";
 
 type ScaleHeadingProps = { scaleScore: ScaleScore; text?: string };
 
@@ -13,10 +14,11 @@ export function ScaleHeading({
   scaleScore: { scale, score },
   text,
 }: ScaleHeadingProps): ReactElement {
+  const { isSingleColumn } = useWindowLayout();
   return (
     <MediaRow
       isTopAligned={text !== undefined}
-      leading={<EmojiTile emoji={scale.emoji} hue={scale.hue} size={40} />}
+      leading={!isSingleColumn && <EmojiTile emoji={scale.emoji} hue={scale.hue} size={40} />}
     >
       <SplitRow>
         <AppText role="heading" variant="label">

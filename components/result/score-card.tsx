@@ -44,7 +44,7 @@ export function ScoreCard({ report, previousReport }: ScoreCardProps): ReactElem
 function describeComparison(report: ResultReport, previousReport: ResultReport): string {
   const legend = `The marks show your scores from ${formatDate(previousReport.result.completedAt)}.`;
   if (report.kind === "band" && previousReport.kind === "band") {
-    return `${legend} Your total: ${formatScoreChange(report.total, previousReport.total)}.`;
+    return `${legend} Your total then was ${previousReport.total} (${formatScoreChange(report.total, previousReport.total)} since).`;
   }
   return legend;
 }

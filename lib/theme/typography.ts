@@ -25,5 +25,8 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** Body text scales to 200%. Headings scale less, as system text does, so that long words still fit. */
 export function getMaxFontScale(fontSize: number): number {
-  return fontSize >= TEXT_STYLES.heading.fontSize ? 1.4 : 2;
+  if (fontSize >= TEXT_STYLES.title.fontSize) {
+    return 1.4;
+  }
+  return fontSize >= TEXT_STYLES.heading.fontSize ? 1.6 : 2;
 }
