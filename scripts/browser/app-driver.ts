@@ -1,6 +1,8 @@
 import type { Locator, Page } from "@playwright/test";
 
 import { buildStorageValues, type SampleData } from "@/dev/sample-records";
+import { getTestDefinition } from "@/lib/catalog";
+import type { TestId } from "@/lib/domain/identifiers";
 
 /** Fills the storage of the web build before the first load. Later reloads keep the app's writes. */
 export async function seedStorage(page: Page, sampleData: SampleData): Promise<void> {
@@ -26,6 +28,13 @@ export function getTab(page: Page, name: string): Locator {
 
 export async function selectTab(page: Page, name: string): Promise<void> {
   await getTab(page, name).click();
+}
+
+/** Opens the first question of a test from Home. */
+export async function startTest(page: Page, testId: TestId): Promise<void> {
+  await pressButton(page, new RegExp(`^${getTestDefinition(testId).title}, `));
+  await page.getByRole("tablist", { name: "Answer with" }).waitFor();
+  await pressButton(page, "Start");
 }
 
 /** Drags `locator` to the left by `distance` pixels, and leaves the pointer down. */

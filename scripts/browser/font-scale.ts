@@ -17,21 +17,22 @@ export async function simulateFontScale(page: Page, fontScale: number): Promise<
   const replacements = Object.values(TEXT_STYLES).flatMap(({ fontSize, lineHeight }) => {
     const multiplier = Math.min(fontScale, getMaxFontScale(fontSize));
     return [
-      { property: "font-size", size: fontSize, multiplier },
-      { property: "line-height", size: lineHeight, multiplier },
+      { original: `{font-size:${fontSize}px`, scaled: `{font-size:${fontSize * multiplier}px` },
+      {
+        original: `{line-height:${lineHeight}px`,
+        scaled: `{line-height:${lineHeight * multiplier}px`,
+      },
     ];
   });
   await page.addInitScript((replacements) => {
-    addEventListener("DOMContentLoaded", () => {
-      const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
-      for (const { style } of rules.filter((rule) => rule instanceof CSSStyleRule)) {
-        const match = replacements.find(
-          ({ property, size }) => style.getPropertyValue(property) === `${size}px`,
-        );
-        if (match) {
-          style.setProperty(match.property, `${match.size * match.multiplier}px`);
-        }
-      }
-    });
+    const insertRule = Reflect.get(CSSStyleSheet.prototype, "insertRule");
+    CSSStyleSheet.prototype.insertRule = function (rule, index) {
+      const match = replacements.find(({ original }) => rule.includes(original));
+      return insertRule.call(
+        this,
+        match ? rule.replace(match.original, match.scaled) : rule,
+        index,
+      );
+    };
   }, replacements);
 }

@@ -25,7 +25,7 @@ type QuestionState = {
 
 const QUESTION_STATES: QuestionState[] = [
   { name: "unanswered", testId: "traits", currentIndex: 0, isUnanswered: true },
-  { name: "likert", testId: "riasec", currentIndex: 10 },
+  { name: "likert", testId: "riasec", currentIndex: 15 },
   { name: "choice", testId: "interests", currentIndex: 4 },
   { name: "binary", testId: "intro", currentIndex: 13 },
   { name: "long-name", testId: "eq", currentIndex: 1, profile: LONG_NAME_PROFILE },

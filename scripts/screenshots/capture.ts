@@ -1,5 +1,6 @@
 import { test } from "@playwright/test";
 
+import { COLOR_SCHEMES, setColorScheme } from "@/scripts/browser/color-scheme";
 import { simulateFontScale } from "@/scripts/browser/font-scale";
 import { VIEWPORTS } from "@/scripts/browser/viewports";
 import { ALL_SCENARIOS } from "@/scripts/scenarios/all-scenarios";
@@ -24,21 +25,24 @@ const DISPLAYS = [
 test.use({ deviceScaleFactor: 2 });
 
 for (const { viewport, fontScale, suffix } of DISPLAYS) {
-  for (const colorScheme of ["light", "dark"] as const) {
-    for (const scenario of ALL_SCENARIOS) {
-      const screenshotName = `${viewport.width}x${viewport.height}${suffix}/${colorScheme}/${scenario.name}`;
+  const displayName = `${viewport.width}x${viewport.height}${suffix}`;
 
-      test(screenshotName, async ({ page }) => {
-        await page.setViewportSize(viewport);
-        await page.emulateMedia({ colorScheme });
+  for (const scenario of ALL_SCENARIOS) {
+    test(`${displayName}/${scenario.name}`, async ({ page }) => {
+      await page.setViewportSize(viewport);
+      if (fontScale !== 1) {
         await simulateFontScale(page, fontScale);
-        await openScenario(page, scenario);
+      }
+      await openScenario(page, scenario);
 
+      for (const colorScheme of COLOR_SCHEMES) {
+        const screenshotName = `${displayName}/${colorScheme}/${scenario.name}`;
+        await setColorScheme(page, colorScheme);
         await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${screenshotName}.png` });
         if (DOCS_SCREENSHOTS.includes(screenshotName)) {
           await page.screenshot({ path: `${DOCS_DIRECTORY}/${scenario.name}.png` });
         }
-      });
-    }
+      }
+    });
   }
 }
