@@ -1,0 +1,5 @@
+import { checkNativeBundles } from "./native-bundles";
+import { checkNativeConfig } from "./native-config";
+
+checkNativeConfig();
+checkNativeBundles();
