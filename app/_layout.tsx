@@ -11,6 +11,7 @@ import { StorageErrorScreen } from "@/components/faults/storage-error-screen";
 import { ToastHost } from "@/components/toasts/toast-host";
 import { useStoreToasts } from "@/components/toasts/use-store-toasts";
 import { ThemeProvider } from "@/components/ui/theme-provider";
+import { useNavigationReset } from "@/lib/hooks/use-navigation-reset";
 import { useStoreLifecycle } from "@/lib/hooks/use-store-lifecycle";
 import { selectActiveProfile } from "@/lib/state/selectors";
 import { StoreContext, useAppActions, useAppState } from "@/lib/state/store-context";
@@ -66,6 +67,7 @@ function RootStack(): ReactElement {
   // Without an active profile, the first unprotected screen opens: the Profile Picker.
   return (
     <Stack
+      unstable_screenErrorBoundary={ScreenErrorBoundary}
       screenOptions={{
         headerShown: false,
         animation: isMotionReduced ? "fade" : "default",
@@ -84,6 +86,13 @@ function RootStack(): ReactElement {
   );
 }
 
+/** Keeps the store and its unwritten changes, and leaves the route instead of rendering it again. */
+function ScreenErrorBoundary(): ReactElement {
+  const resetNavigation = useNavigationReset();
+  return <RenderErrorScreen onRestart={resetNavigation} />;
+}
+
+/** Handles an error in a layout. `retry` creates a new store from the stored data. */
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
   return (
     <ThemeProvider theme="system">
