@@ -7,7 +7,7 @@ export type MonthGroup = { month: string; data: Result[] };
 export function listProfileResults(results: Result[], profileId: string): Result[] {
   return results
     .filter((result) => result.profileId === profileId)
-    .sort((first, second) => Date.parse(first.completedAt) - Date.parse(second.completedAt))
+    .sort(compareCompletionTimes)
     .reverse();
 }
 
@@ -33,4 +33,12 @@ export function findPreviousResult(results: Result[], result: Result): Result | 
   );
   const resultIndex = attempts.findIndex(({ id }) => id === result.id);
   return resultIndex === -1 ? undefined : attempts[resultIndex + 1];
+}
+
+/** ISO timestamps in UTC sort chronologically as strings, so they need no parsing. */
+function compareCompletionTimes(first: Result, second: Result): number {
+  if (first.completedAt === second.completedAt) {
+    return 0;
+  }
+  return first.completedAt < second.completedAt ? -1 : 1;
 }

@@ -9,8 +9,17 @@ const answerModeSchema = z.enum(["text", "emoji"]);
 export type AnswerMode = z.infer<typeof answerModeSchema>;
 
 /** Option value by item id. */
-const answersSchema = z.record(z.string(), z.int().min(1).max(5));
-export type Answers = z.infer<typeof answersSchema>;
+export type Answers = Record<string, number>;
+
+const OPTION_VALUES = new Set<unknown>([1, 2, 3, 4, 5]);
+
+// A launch validates up to 60,000 answers, and `z.record` would copy each of them.
+const answersSchema = z.custom<Answers>(
+  (answers) =>
+    typeof answers === "object" &&
+    answers !== null &&
+    Object.values(answers).every((value) => OPTION_VALUES.has(value)),
+);
 
 /** Score from 0 to 100 by scale key. */
 const scoresSchema = z.record(z.string(), z.number().min(0).max(100));

@@ -10,6 +10,9 @@ import type { StorageKey } from "./storage";
  */
 const MIN_LIST_LENGTH = 1025;
 
+/** The stored line of each loaded record. Records are immutable, so a write can reuse it. */
+const lineCache = new WeakMap<object, string>();
+
 export type DecodedList<Item> = { records: Item[]; invalidLines: string[] };
 
 /** `settings` is one JSON object. Every other key holds one JSON record per line. */
@@ -17,11 +20,14 @@ export function encodeValue(data: AppData, key: StorageKey): string {
   if (key === "settings") {
     return JSON.stringify(data.settings);
   }
-  const lines = data[key].map((record) => JSON.stringify(record));
+  const lines = data[key].map((record) => lineCache.get(record) ?? JSON.stringify(record));
   return [...lines, ...data.invalidLines[key]].join("\n").padEnd(MIN_LIST_LENGTH, "\n");
 }
 
-export function decodeList<Item>(text: string, schema: z.ZodType<Item>): DecodedList<Item> {
+export function decodeList<Item extends object>(
+  text: string,
+  schema: z.ZodType<Item>,
+): DecodedList<Item> {
   const decoded: DecodedList<Item> = { records: [], invalidLines: [] };
   const lines = text.split("\n").filter((line) => line.trim() !== "");
   for (const line of lines) {
@@ -30,6 +36,7 @@ export function decodeList<Item>(text: string, schema: z.ZodType<Item>): Decoded
       decoded.invalidLines.push(line);
     } else {
       decoded.records.push(record);
+      lineCache.set(record, line);
     }
   }
   return decoded;

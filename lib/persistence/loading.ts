@@ -39,7 +39,7 @@ export async function loadAppData(storage: KeyValueStorage): Promise<AppData> {
   };
 }
 
-async function loadList<Item>(
+async function loadList<Item extends object>(
   storage: KeyValueStorage,
   key: RecordListKey,
   schema: z.ZodType<Item>,
