@@ -33,13 +33,9 @@ export const TEST_DEFINITIONS: TestDefinition[] = TEST_IDS.map((testId) =>
   parseTestDefinition(testId, DEFINITION_SOURCES[testId], sharedContent),
 );
 
-/** For an unvalidated `testId`, such as a route parameter. */
-export function findTestDefinition(testId: string): TestDefinition | undefined {
-  return TEST_DEFINITIONS.find((definition) => definition.id === testId);
-}
-
 export function getTestDefinition(testId: TestId): TestDefinition {
-  return requireValue(findTestDefinition(testId), `the definition of test "${testId}"`);
+  const definition = TEST_DEFINITIONS.find(({ id }) => id === testId);
+  return requireValue(definition, `the definition of test "${testId}"`);
 }
 
 let cachedOccupations: Occupation[] | undefined;

@@ -9,7 +9,7 @@ export const optionSetSchema = z.strictObject({
     z.strictObject({ label: nonEmptyStringSchema, emoji: nonEmptyStringSchema, value: z.int() }),
   ),
 });
-export type OptionSet = z.infer<typeof optionSetSchema>;
+type OptionSet = z.infer<typeof optionSetSchema>;
 export type ItemOption = OptionSet["options"][number];
 
 const baseItemSourceSchema = z.strictObject({
@@ -40,7 +40,7 @@ export const choiceItemSourceSchema = baseItemSourceSchema.extend({
     ),
 });
 
-export type ItemKey = {
+type ItemKey = {
   scale: string;
   /** -1 marks a reversed item. */
   weight: 1 | -1;
