@@ -75,3 +75,9 @@ test("quotes nothing from a result of another version", () => {
 
   expect(findEvidence(getTestDefinition("riasec"), result, scaleScore)).toEqual([]);
 });
+
+test("quotes agreement before an equally strong denial of a reversed item", () => {
+  const groups = findScaleEvidence("traits", "openness", "high", { t07: 1, t11: 5 });
+
+  expect(groups.map(({ quotes }) => quotes)).toEqual([["t11"], ["t07"]]);
+});

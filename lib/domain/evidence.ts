@@ -21,8 +21,11 @@ export function findEvidence(
   if (result.testVersion !== definition.version) {
     return [];
   }
+  // Among equally strong answers, agreement is quoted first: it is easier to read than a denial.
+  const getValue = (item: Item): number => result.answers[item.id] ?? 0;
   const candidates = definition.items
     .filter((item) => getItemScaleKeys(item).includes(scale.key))
+    .sort((first, second) => getValue(second) - getValue(first))
     .flatMap((item) => describeAnswer(item, result.answers, scale.key) ?? []);
   const selected = selectEvidence(candidates, level).slice(0, MAX_QUOTE_COUNT);
 

@@ -88,3 +88,9 @@ describe("a result of an older version", () => {
     expect(buildReport("riasec", { testVersion: 0 }).heading.title).toBe("Investigative–Artistic");
   });
 });
+
+test("lists a losing letter with 100 minus the winning score", () => {
+  const { remainingScales } = buildReport("jung", { targetScores: { E: 63, I: 37 } });
+
+  expect(remainingScales[0]).toMatchObject({ scale: { key: "I" }, score: 37 });
+});

@@ -35,7 +35,7 @@ export type ResultReport = Interpretation & {
   result: Result;
   heading: ResultHeading;
   rankedScales: ScaleScore[];
-  /** `rankedScales` without `featuredScales`. */
+  /** The scales that are not in `featuredScales`. */
   remainingScales: ScaleScore[];
 };
 
@@ -49,7 +49,10 @@ export function buildResultReport(definition: TestDefinition, result: Result): R
     result,
     heading: getResultHeading(definition, result),
     rankedScales,
-    remainingScales: rankedScales.filter(({ scale }) => !featuredKeys.includes(scale.key)),
+    remainingScales:
+      interpretation.kind === "dichotomy"
+        ? interpretation.type.pairs.map(({ loser }) => loser)
+        : rankedScales.filter(({ scale }) => !featuredKeys.includes(scale.key)),
   };
 }
 

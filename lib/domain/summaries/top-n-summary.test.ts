@@ -120,6 +120,12 @@ describe("traits", () => {
     );
   });
 
+  test("describes the highest score after a marked low score", () => {
+    expect(listSentences("traits", { openness: 62, agreeableness: 20, extraversion: 13 })[1]).toBe(
+      "New ideas attract you, and you like to imagine how things could be different.",
+    );
+  });
+
   test("keeps the leading sentence when the top two are close", () => {
     expect(listSentences("traits", { openness: 75, stability: 71, extraversion: 13 })).toEqual([
       "Quiet time restores you, and a whole day of talking would drain you.",

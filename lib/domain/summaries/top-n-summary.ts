@@ -35,13 +35,19 @@ export function buildTopNSummary(
 function describeTopScales(params: TopNParams, rankedScales: ScaleScore[]): string[] {
   const scaleScores =
     params.summaryOrder === "furthestFromMiddle"
-      ? sortByDeviation(rankedScales)
+      ? orderBipolarScales(rankedScales)
       : rankedScales.filter(({ level }, index) => index === 0 || level !== "low");
   const [first, second] = scaleScores;
   if (params.pairSummaries && first && second) {
     return describePair(params.pairSummaries, first, second);
   }
   return scaleScores.map(({ scale, level }) => scale.levels[level].summary);
+}
+
+/** The most marked score leads. The highest score comes next, which links the summary to the title. */
+function orderBipolarScales(rankedScales: ScaleScore[]): ScaleScore[] {
+  const markedScales = sortByDeviation(rankedScales);
+  return [...new Set([...markedScales.slice(0, 1), ...rankedScales.slice(0, 1), ...markedScales])];
 }
 
 function describePair(
