@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 
 import { TestCard } from "@/components/home/test-card";
 import { UpNextCard } from "@/components/home/up-next-card";
@@ -10,7 +10,8 @@ import { useActiveProfile, useProgressList } from "@/lib/state/profile-hooks";
 
 export default function HomeRoute(): ReactElement {
   const profile = useActiveProfile();
-  const progressList = useProgressList();
+  // Home stays mounted below the Question screen, where its update must not delay an answer.
+  const progressList = useDeferredValue(useProgressList());
   return (
     <TabScreen title="Tests" profile={profile} onSwitchProfile={openProfilePicker}>
       <ScreenBody>

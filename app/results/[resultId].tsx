@@ -28,6 +28,7 @@ import { useTestStart } from "@/lib/hooks/use-test-start";
 import { goBack, goHome, replaceWithTestIntro } from "@/lib/navigation";
 import { useServices } from "@/lib/services/services-context";
 import { useActiveProfile, useProfileResults, useProgressList } from "@/lib/state/profile-hooks";
+import { useWindowLayout } from "@/lib/theme/layout";
 
 export default function ResultRoute(): ReactElement {
   const { resultId, source } = useLocalSearchParams<{ resultId: string; source?: string }>();
@@ -47,6 +48,7 @@ function ResultScreen({
   isReadOnly: boolean;
 }): ReactElement {
   const { sharing } = useServices();
+  const { isCompact } = useWindowLayout();
   const profile = useActiveProfile();
   const previousResult = findPreviousResult(useProfileResults(), result);
   const progressList = useProgressList();
@@ -57,6 +59,8 @@ function ResultScreen({
   const definition = getTestDefinition(result.testId);
   const report = buildResultReport(definition, result);
   const nextTest = suggestNextTest(report, progressList);
+  // In a compact window, the Home button is at the end of the scrolling content.
+  const hasBackArrow = isReadOnly || isCompact;
 
   function shareResult(): void {
     sharing
@@ -66,7 +70,7 @@ function ResultScreen({
 
   return (
     <ScreenContainer hue={definition.hue}>
-      <ScreenHeader onBack={isReadOnly ? goBack : undefined}>
+      <ScreenHeader onBack={hasBackArrow ? goBack : undefined}>
         <TestByline
           title={definition.title}
           profile={profile}

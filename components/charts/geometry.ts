@@ -16,7 +16,7 @@ const RAY_MARGIN_RATIO = 0.3;
 
 type Point = { x: number; y: number };
 
-type Ray = {
+export type Ray = {
   index: number;
   count: number;
   /** From 0 to 1: the ray's length relative to the full length. */

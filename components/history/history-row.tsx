@@ -37,7 +37,8 @@ export function HistoryRow({
   // The row follows the pointer during a swipe, so releasing it would also count as a press.
   const isSwipingRef = useRef(false);
   const title = formatHeading(getResultHeading(definition, result));
-  const subtitle = `${definition.title} · ${formatShortDate(result.completedAt)}`;
+  const nonBreakingDate = formatShortDate(result.completedAt).replace(" ", "\u00A0");
+  const subtitle = `${definition.title} · ${nonBreakingDate}`;
   const deleteResult = (): void => onDelete(result.id);
 
   function setIsSwiping(isSwiping: boolean): void {

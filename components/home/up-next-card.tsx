@@ -13,7 +13,7 @@ import { countAnswers, getCompletionRatio, type TestProgress } from "@/lib/domai
 import { formatCount } from "@/lib/domain/text-format";
 import { SPACING, useWindowLayout } from "@/lib/theme/layout";
 
-const STAR_INNER_RADIUS = 24;
+const STAR_INNER_RADIUS = 26;
 
 type UpNextCardProps = {
   progressList: TestProgress[];
@@ -47,7 +47,12 @@ export function UpNextCard(props: UpNextCardProps): ReactElement {
         role="img"
         aria-label={`${completedCount} of ${progressList.length} tests completed`}
       >
-        <PolarChart rays={rays} size={isNarrow ? 116 : 144} innerRadius={STAR_INNER_RADIUS}>
+        <PolarChart
+          rays={rays}
+          size={isNarrow ? 116 : 144}
+          innerRadius={STAR_INNER_RADIUS}
+          isTinted
+        >
           <AppText
             variant="counter"
             allowFontScaling={false}

@@ -2,15 +2,11 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { HueName } from "@/lib/domain/identifiers";
-import type { Item, ItemOption } from "@/lib/domain/item-schema";
+import type { Item } from "@/lib/domain/item-schema";
 import type { AnswerMode } from "@/lib/domain/records";
 import { SPACING, useWindowLayout } from "@/lib/theme/layout";
 
-import { OptionCard } from "./option-card";
-import { OptionRow } from "./option-row";
-import { OptionTile } from "./option-tile";
-
-const CHOICE_LETTERS = ["A", "B"];
+import { AnswerOption } from "./answer-option";
 
 export type OptionGroupProps = {
   item: Item;
@@ -32,32 +28,6 @@ export function OptionGroup({
   const isHorizontal = isEmojiMode && !isSingleColumn;
   const isLikert = item.type === "likert5";
 
-  function renderOption({ label, emoji, value }: ItemOption, index: number): ReactElement {
-    const option = {
-      label,
-      hue,
-      isSelected: value === selectedValue,
-      onPress: () => onSelect(value),
-    };
-    const letter = item.type === "forced2" ? CHOICE_LETTERS[index] : undefined;
-    if (!isHorizontal) {
-      return (
-        <OptionRow
-          key={value}
-          {...option}
-          letter={letter}
-          emoji={isEmojiMode ? emoji : undefined}
-          isTall={!isLikert}
-        />
-      );
-    }
-    return isLikert ? (
-      <OptionTile key={value} {...option} emoji={emoji} />
-    ) : (
-      <OptionCard key={value} {...option} letter={letter} emoji={emoji} />
-    );
-  }
-
   return (
     <View
       role="radiogroup"
@@ -68,7 +38,18 @@ export function OptionGroup({
         isLikert && (isCompact || isHorizontal) && styles.dense,
       ]}
     >
-      {item.options.map(renderOption)}
+      {item.options.map((option) => (
+        <AnswerOption
+          key={option.value}
+          option={option}
+          itemType={item.type}
+          hue={hue}
+          isEmojiMode={isEmojiMode}
+          isHorizontal={isHorizontal}
+          isSelected={option.value === selectedValue}
+          onSelect={onSelect}
+        />
+      ))}
     </View>
   );
 }

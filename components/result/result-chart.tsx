@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { GaugeChart } from "@/components/charts/gauge-chart";
 import { LetterTiles } from "@/components/charts/letter-tiles";
 import { ScaleChart } from "@/components/charts/scale-chart";
+import { AppText } from "@/components/ui/app-text";
 import { EmojiTile } from "@/components/ui/emoji-tile";
 import type { ResultReport } from "@/lib/domain/result-report";
 import { getScaleScores } from "@/lib/domain/scale-scores";
@@ -30,6 +31,11 @@ export function ResultChart({ report }: ResultChartProps): ReactElement {
             size={isCompact ? 176 : 248}
           />
           {codeTiles.length > 0 && <LetterTiles tiles={codeTiles} height={40} />}
+          {codeTiles.some(({ isTentative }) => isTentative) && (
+            <AppText variant="caption" tone="secondary" isCentered>
+              A dashed letter says little about you.
+            </AppText>
+          )}
         </>
       );
     }

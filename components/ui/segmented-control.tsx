@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     borderColor: "transparent",
   },
   // Reserved on both sides of the label, so that selecting a segment moves nothing.
-  tickSlot: { width: 18 },
+  tickSlot: { width: 18, paddingLeft: 2 },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useLayoutEffect, useRef, useState } from "react";
 
 import type { TestDefinition } from "@/lib/domain/definition-schema";
 import type { Item } from "@/lib/domain/item-schema";
@@ -37,8 +37,13 @@ export function useQuestionNavigation({
   const [direction, setDirection] = useState<QuestionNavigation["direction"]>("forward");
   const autoAdvanceTimeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const lastAdvanceTimeRef = useRef(-Infinity);
-  const item = requireValue(definition.items[currentIndex], `the item at index ${currentIndex}`);
-  const isLastItem = currentIndex === definition.items.length - 1;
+  const lastIndex = definition.items.length - 1;
+
+  // `selectOption` reads the index from a ref, so that a new item does not re-render every option.
+  const currentIndexRef = useRef(currentIndex);
+  useLayoutEffect(() => {
+    currentIndexRef.current = currentIndex;
+  }, [currentIndex]);
 
   useEffect(() => () => clearTimeout(autoAdvanceTimeoutRef.current), []);
 
@@ -46,17 +51,21 @@ export function useQuestionNavigation({
     clearTimeout(autoAdvanceTimeoutRef.current);
   }
 
+  function advanceIndex(): void {
+    lastAdvanceTimeRef.current = performance.now();
+    setDirection("forward");
+    actions.setCurrentIndex(definition.id, currentIndexRef.current + 1);
+  }
+
   function goToNextItem(): void {
     if (performance.now() - lastAdvanceTimeRef.current < DOUBLE_TAP_INTERVAL_MS) {
       return;
     }
-    lastAdvanceTimeRef.current = performance.now();
     cancelAutoAdvance();
-    if (isLastItem) {
+    if (currentIndex === lastIndex) {
       onFinish();
     } else {
-      setDirection("forward");
-      actions.setCurrentIndex(definition.id, currentIndex + 1);
+      advanceIndex();
     }
   }
 
@@ -70,10 +79,10 @@ export function useQuestionNavigation({
     cancelAutoAdvance();
     // An answer between two presses of Next shows that they are not a double tap.
     lastAdvanceTimeRef.current = -Infinity;
-    actions.recordAnswer(definition.id, item.id, value);
+    actions.recordAnswer(definition.id, getItem(definition, currentIndexRef.current).id, value);
     haptics.playSelection();
-    if (shouldAutoAdvance && !isLastItem) {
-      autoAdvanceTimeoutRef.current = setTimeout(goToNextItem, AUTO_ADVANCE_DELAY_MS);
+    if (shouldAutoAdvance && currentIndexRef.current < lastIndex) {
+      autoAdvanceTimeoutRef.current = setTimeout(advanceIndex, AUTO_ADVANCE_DELAY_MS);
     }
   }
 
@@ -82,5 +91,10 @@ export function useQuestionNavigation({
     goHome();
   }
 
+  const item = getItem(definition, currentIndex);
   return { item, direction, selectOption, goToNextItem, goToPreviousItem, pauseTest };
+}
+
+function getItem(definition: TestDefinition, index: number): Item {
+  return requireValue(definition.items[index], `the item at index ${index}`);
 }

@@ -22,7 +22,7 @@ export const CONTENT_COLUMN: ViewStyle = {
   paddingHorizontal: SPACING.md,
 };
 
-const COMPACT_MAX_HEIGHT = 660;
+const COMPACT_MAX_HEIGHT = 720;
 const NARROW_MAX_WIDTH = 340;
 const SINGLE_COLUMN_MAX_WIDTH = 320;
 
