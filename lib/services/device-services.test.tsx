@@ -40,7 +40,7 @@ const EXPECTED_STORE_URLS = Platform.select({
 let services;
 
 beforeEach(() => {
-  NetInfo.fetch.mockResolvedValue({ isConnected: true, isInternetReachable: null });
+  NetInfo.refresh.mockResolvedValue({ isConnected: true, isInternetReachable: null });
   Linking.openURL.mockResolvedValue(true);
   openBrowserAsync.mockResolvedValue({ type: "opened" });
   selectionAsync.mockResolvedValue();
@@ -71,7 +71,7 @@ describe("network", () => {
     [null, false],
     [false, true],
   ])("isConnected %s gives isOffline %s", async (isConnected, expected) => {
-    NetInfo.fetch.mockResolvedValue({ isConnected, isInternetReachable: false });
+    NetInfo.refresh.mockResolvedValue({ isConnected, isInternetReachable: false });
 
     expect(await services.network.isOffline()).toBe(expected);
   });
@@ -88,7 +88,7 @@ describe("openDonation", () => {
   });
 
   test("opens nothing while offline", async () => {
-    NetInfo.fetch.mockResolvedValue({ isConnected: false });
+    NetInfo.refresh.mockResolvedValue({ isConnected: false });
 
     expect(await openDonation(services)).toBe("unreachable");
     expect(openBrowserAsync).not.toHaveBeenCalled();

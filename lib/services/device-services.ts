@@ -25,7 +25,8 @@ export function createDeviceServices(): Services {
     review: createDeviceReviewService(extra, browser),
     network: {
       // `isConnected` is `null` while the state is unknown, which does not count as offline.
-      isOffline: async () => (await NetInfo.fetch()).isConnected === false,
+      // `refresh` skips the cached state, which iOS does not update in the background.
+      isOffline: async () => (await NetInfo.refresh()).isConnected === false,
     },
     browser,
     sharing: {
