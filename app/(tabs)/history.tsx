@@ -15,14 +15,21 @@ export default function HistoryRoute(): ReactElement {
   const actions = useAppActions();
   const profile = useActiveProfile();
   const results = useProfileResults();
-  const [selectedTestId, setSelectedTestId] = useState<TestId | null>(null);
+  const [filterTestId, setFilterTestId] = useState<TestId | null>(null);
 
   const hasResults = results.length > 0;
-  const filterTestId = hasResults ? selectedTestId : null;
   const visibleResults = filterTestId
     ? results.filter(({ testId }) => testId === filterTestId)
     : results;
   const suggestedTest = getTestDefinition(filterTestId ?? TEST_IDS[0]);
+
+  function deleteResult(resultId: string): void {
+    // The filter disappears with the last result, so it must not stay applied.
+    if (results.length === 1) {
+      setFilterTestId(null);
+    }
+    actions.deleteResult(resultId);
+  }
 
   return (
     <TabScreen title="History" profile={profile} onSwitchProfile={openProfilePicker}>
@@ -30,7 +37,7 @@ export default function HistoryRoute(): ReactElement {
         <HistoryFilter
           definitions={TEST_DEFINITIONS}
           testId={filterTestId}
-          onChange={setSelectedTestId}
+          onChange={setFilterTestId}
         />
       )}
       {visibleResults.length > 0 ? (
@@ -39,7 +46,7 @@ export default function HistoryRoute(): ReactElement {
           results={visibleResults}
           getDefinition={getTestDefinition}
           onOpen={openResult}
-          onDelete={actions.deleteResult}
+          onDelete={deleteResult}
         />
       ) : (
         <EmptyState

@@ -16,7 +16,10 @@ import { useThemeColors } from "@/lib/theme/theme-context";
 
 import { DeleteUnderlay } from "./delete-underlay";
 
+const NO_BREAK_SPACE = "\u00A0";
 const DELETE_SWIPE_DISTANCE = 96;
+/** Keeps Android's Back gesture, which starts at the screen edge, from counting as a swipe. */
+const SWIPE_HIT_SLOP = { right: -24 };
 const ACCESSIBILITY_ACTIONS = [{ name: "delete", label: "Delete result" }];
 
 export type ResultCallbacks = {
@@ -34,11 +37,11 @@ export function HistoryRow({
 }: HistoryRowProps): ReactElement {
   const colors = useThemeColors();
   const { isSingleColumn } = useWindowLayout();
-  // The row follows the pointer during a swipe, so releasing it would also count as a press.
+  // The row follows the pointer during a swipe, so a browser reports its release as a press.
   const isSwipingRef = useRef(false);
   const title = formatHeading(getResultHeading(definition, result));
-  const nonBreakingDate = formatShortDate(result.completedAt).replace(" ", "\u00A0");
-  const subtitle = `${definition.title} · ${nonBreakingDate}`;
+  const date = formatShortDate(result.completedAt);
+  const subtitle = `${definition.title} · ${date}`;
   const deleteResult = (): void => onDelete(result.id);
 
   function setIsSwiping(isSwiping: boolean): void {
@@ -54,6 +57,7 @@ export function HistoryRow({
   return (
     <Swipeable
       renderRightActions={() => <DeleteUnderlay />}
+      hitSlop={SWIPE_HIT_SLOP}
       rightThreshold={DELETE_SWIPE_DISTANCE}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableClose={() => setIsSwiping(false)}
@@ -79,7 +83,7 @@ export function HistoryRow({
             >
               <AppText variant="label">{title}</AppText>
               <AppText variant="caption" tone="secondary">
-                {subtitle}
+                {definition.title} · {date.replace(" ", NO_BREAK_SPACE)}
               </AppText>
             </MediaRow>
           </Card>

@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from "react-native";
 import Toast from "react-native-toast-message";
 
-const TOAST_DURATION_MS = 6000;
+export const TOAST_DURATION_MS = 6000;
 
 export type ToastContent = {
   message: string;

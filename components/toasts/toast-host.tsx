@@ -24,6 +24,7 @@ export function ToastHost(): ReactElement {
   return (
     <Toast
       type="app"
+      swipeable={false}
       config={TOAST_CONFIG}
       topOffset={insets.top + SPACING.xs}
       bottomOffset={insets.bottom + TAB_BAR_OFFSET}

@@ -1,6 +1,6 @@
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 
-import { showToast } from "./show-toast";
+import { showToast, TOAST_DURATION_MS, type ToastContent } from "./show-toast";
 
 type StoreToastOptions = {
   writeFailureCount: number;
@@ -16,23 +16,34 @@ export function useStoreToasts({
   onRetryWrites,
   onUndoDelete,
 }: StoreToastOptions): void {
-  useEffect(() => {
-    if (writeFailureCount > 0) {
-      // At the bottom, this toast would cover the answer options.
-      return showToast({
-        message: "Couldn't save — try again",
-        position: "top",
-        onPress: onRetryWrites,
-      });
-    }
-  }, [writeFailureCount, onRetryWrites]);
+  const undoActionRef = useRef<ToastContent["action"]>(undefined);
 
   useEffect(() => {
-    if (deletedResultId) {
-      return showToast({
-        message: "Result deleted",
-        action: { label: "Undo", onPress: onUndoDelete },
-      });
+    if (!deletedResultId) {
+      return;
     }
+    const clearUndoAction = (): void => (undoActionRef.current = undefined);
+    undoActionRef.current = { label: "Undo", onPress: onUndoDelete };
+    const hideToast = showToast({ message: "Result deleted", action: undoActionRef.current });
+    const timeout = setTimeout(clearUndoAction, TOAST_DURATION_MS);
+    return () => {
+      clearTimeout(timeout);
+      clearUndoAction();
+      hideToast();
+    };
   }, [deletedResultId, onUndoDelete]);
+
+  useEffect(() => {
+    if (writeFailureCount === 0) {
+      return;
+    }
+    return showToast({
+      message: "Couldn't save — try again",
+      // At the bottom, this toast would cover the answer options.
+      position: "top",
+      onPress: onRetryWrites,
+      // Only one toast shows at a time, so this one takes over an Undo that has not expired.
+      action: undoActionRef.current,
+    });
+  }, [writeFailureCount, onRetryWrites]);
 }

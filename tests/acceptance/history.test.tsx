@@ -19,6 +19,7 @@ import { listAnnouncements } from "@/tests/support/device-mocks";
 import {
   getButton,
   getHeading,
+  getTab,
   listAlerts,
   listHistoryRows,
   queryButton,
@@ -57,6 +58,16 @@ test("deleting the only result under a filter shows the unfiltered empty state",
   await longPressButton(INTRO_ROW);
 
   expect(getHeading("No results yet — take your first test")).toBeVisible();
+});
+
+test("deleting the only result resets the filter", async () => {
+  await launchOnHistory([buildResult(ANA, "intro")]);
+  await selectTab("First look");
+
+  await longPressButton(INTRO_ROW);
+  await pressButton("Undo");
+
+  expect(getTab("All")).toBeSelected();
 });
 
 describe("with three results", () => {
@@ -99,6 +110,16 @@ describe("with three results", () => {
     expect(listHistoryRows()).toEqual([JUNG_ROW, INTERESTS_ROW]);
     expect(await listStoredTestIds()).toEqual(["interests", "jung"]);
     expect(listAnnouncements()).toEqual(["Result deleted"]);
+  });
+
+  test("Undo stays available when the write of the deletion fails", async () => {
+    storage.shouldFailWrites = true;
+    await longPressButton(INTRO_ROW);
+    expect(listAlerts()).toEqual(["Couldn't save — try again"]);
+
+    await pressButton("Undo");
+
+    expect(listHistoryRows()).toEqual(ALL_ROWS);
   });
 
   test("a short swipe deletes nothing", async () => {
