@@ -29,8 +29,10 @@ export function openTestIntro(testId: TestId): void {
   router.navigate(`/tests/${testId}`);
 }
 
-export function replaceWithTestIntro(testId: TestId): void {
-  router.replace(`/tests/${testId}`);
+/** Closes the screens of the current test first, so that Back leads to Home. */
+export function switchToTestIntro(testId: TestId): void {
+  goHome();
+  openTestIntro(testId);
 }
 
 export function openQuestion(testId: TestId): void {

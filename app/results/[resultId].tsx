@@ -25,7 +25,7 @@ import type { Result } from "@/lib/domain/records";
 import { buildResultReport } from "@/lib/domain/result-report";
 import { buildShareText } from "@/lib/domain/share-text";
 import { useTestStart } from "@/lib/hooks/use-test-start";
-import { goBack, goHome, replaceWithTestIntro } from "@/lib/navigation";
+import { goBack, goHome, switchToTestIntro } from "@/lib/navigation";
 import { useServices } from "@/lib/services/services-context";
 import { useActiveProfile, useProfileResults, useProgressList } from "@/lib/state/profile-hooks";
 import { useWindowLayout } from "@/lib/theme/layout";
@@ -95,7 +95,7 @@ function ResultScreen({
             {supportsOccupationMatches(report) && (
               <OccupationSection report={report} occupations={getOccupations()} />
             )}
-            {nextTest && <NextTestSection {...nextTest} onOpenTest={replaceWithTestIntro} />}
+            {nextTest && <NextTestSection {...nextTest} onOpenTest={switchToTestIntro} />}
           </ResultDetails>
         )}
       </ResultLayout>
