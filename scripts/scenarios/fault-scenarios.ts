@@ -2,7 +2,7 @@ import { buildProfile, buildResult } from "@/dev/sample-records";
 import { MAX_PROFILE_COUNT, MAX_RESULT_COUNT } from "@/lib/domain/limits";
 import { pressButton } from "@/scripts/browser/app-driver";
 
-import { ANA, MULTI_PROFILE_DATA, NEW_PROFILE_DATA } from "./sample-data";
+import { ANA, NEW_PROFILE_DATA } from "./sample-data";
 import type { Scenario } from "./scenario";
 
 const SAMPLE_RESULT = buildResult(ANA, "intro");
@@ -13,21 +13,23 @@ export const FAULT_SCENARIOS: Scenario[] = [
   { name: "fault-unknown-result", data: NEW_PROFILE_DATA, path: "/results/unknown" },
   {
     name: "fault-unreadable-storage",
-    data: NEW_PROFILE_DATA,
+    data: {},
     path: "/",
-    initScript() {
-      localStorage.getItem = () => {
+    interact: (page) => page.getByText("Your saved data didn't open").waitFor(),
+    initScript: () => {
+      Storage.prototype.getItem = () => {
         throw new Error("Simulated read failure");
       };
     },
   },
   {
     name: "fault-render-error",
-    data: MULTI_PROFILE_DATA,
+    data: NEW_PROFILE_DATA,
     path: "/",
-    initScript() {
-      // The Profile Picker sorts the names while it renders.
-      String.prototype.localeCompare = () => {
+    interact: (page) => page.getByText("Something went wrong").waitFor(),
+    initScript: () => {
+      // Home calls this function while it renders the star.
+      Math.sqrt = () => {
         throw new Error("Simulated render failure");
       };
     },

@@ -8,7 +8,7 @@ export type Scenario = {
   name: string;
   data: SampleData;
   path: string;
-  /** Runs in the page before the app loads. */
+  /** Runs in the page before the app loads. Playwright cannot serialize method shorthand. */
   initScript?: () => void;
   /** Runs after the first screen is visible. */
   interact?: (page: Page) => Promise<void>;
