@@ -50,6 +50,18 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   {
+    settings: { "import/internal-regex": "^@/" },
+    rules: {
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", ["parent", "sibling"]],
+          "newlines-between": "always",
+        },
+      ],
+    },
+  },
+  {
     files: ["**/*.js"],
     languageOptions: { globals: { __dirname: "readonly" } },
   },

@@ -6,7 +6,7 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import type { TestDefinition } from "@/lib/domain/definition-schema";
 import type { Session } from "@/lib/domain/records";
 import { isSessionOutdated } from "@/lib/domain/sessions";
-import { countAnswers } from "@/lib/domain/test-progress";
+import { countAnswers, getAnsweredRatio } from "@/lib/domain/test-progress";
 
 type SessionStatusProps = { definition: TestDefinition; session: Session };
 
@@ -24,7 +24,7 @@ export function SessionStatus({ definition, session }: SessionStatusProps): Reac
   const answerCount = countAnswers(session, definition);
   return (
     <FieldGroup isDense label={`${answerCount} of ${items.length} answered`}>
-      <ProgressBar ratio={answerCount / items.length} hue={hue} />
+      <ProgressBar ratio={getAnsweredRatio(session, definition)} hue={hue} />
     </FieldGroup>
   );
 }

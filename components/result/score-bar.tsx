@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Emoji } from "@/components/ui/emoji";
 import type { ScaleScore } from "@/lib/domain/scale-scores";
 import { formatScoreChange } from "@/lib/domain/text-format";
-import { SPACING } from "@/lib/theme/layout";
+import { SPACING, useWindowLayout } from "@/lib/theme/layout";
 
 import { ScoreMeter } from "./score-meter";
 import { ScoreTrack } from "./score-track";
@@ -16,10 +16,11 @@ export function ScoreBar({
   scaleScore: { scale, score },
   previousScore,
 }: ScoreBarProps): ReactElement {
+  const { isSingleColumn } = useWindowLayout();
   return (
     <ScoreMeter label={scale.label} score={score} previousScore={previousScore}>
-      <View style={styles.header}>
-        <Emoji symbol={scale.emoji} size={17} />
+      <View style={[styles.header, isSingleColumn && styles.wrapped]}>
+        {!isSingleColumn && <Emoji symbol={scale.emoji} size={17} />}
         <View style={styles.labels}>
           <AppText variant="smallStrong">{scale.label}</AppText>
           {scale.hint !== undefined && (
@@ -42,8 +43,10 @@ export function ScoreBar({
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  wrapped: { flexWrap: "wrap", rowGap: 0 },
   labels: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "baseline",

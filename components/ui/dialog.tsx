@@ -28,6 +28,7 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
+          onAccessibilityEscape={onClose}
           style={[
             styles.panel,
             {

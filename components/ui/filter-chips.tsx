@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import type { HueName } from "@/lib/domain/identifiers";
-import { SPACING } from "@/lib/theme/layout";
+import { SPACING, useWindowLayout } from "@/lib/theme/layout";
 
 import { AppText } from "./app-text";
 import { Emoji } from "./emoji";
@@ -11,7 +11,7 @@ import type { SelectionProps } from "./selection-props";
 
 type FilterChipsProps<Value> = SelectionProps<Value> & { hue?: HueName };
 
-/** Scrolls horizontally, and extends into the screen gutter on both sides. */
+/** Scrolls horizontally from one screen edge to the other. In a wide window, the chips wrap. */
 export function FilterChips<Value>({
   label,
   options,
@@ -19,9 +19,15 @@ export function FilterChips<Value>({
   onChange,
   hue = "violet",
 }: FilterChipsProps<Value>): ReactElement {
+  const { isWide } = useWindowLayout();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
-      <View role="tablist" aria-label={label} style={styles.row}>
+    <ScrollView
+      horizontal={!isWide}
+      scrollEnabled={!isWide}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+    >
+      <View role="tablist" aria-label={label} style={[styles.row, isWide && styles.wrapped]}>
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
@@ -47,5 +53,6 @@ export function FilterChips<Value>({
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.md },
-  row: { flexDirection: "row", gap: 6, paddingHorizontal: SPACING.md },
+  wrapped: { flexWrap: "wrap", rowGap: 0 },
+  row: { flexDirection: "row", columnGap: 6, paddingHorizontal: SPACING.md },
 });

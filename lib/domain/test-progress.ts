@@ -36,7 +36,11 @@ export function countAnswers(session: Session | undefined, definition: TestDefin
     : 0;
 }
 
+export function getAnsweredRatio(session: Session | undefined, definition: TestDefinition): number {
+  return countAnswers(session, definition) / definition.items.length;
+}
+
 /** From 0 to 1. A test that has a result stays at 1 during a retake. */
 export function getCompletionRatio({ definition, session, latestResult }: TestProgress): number {
-  return latestResult ? 1 : countAnswers(session, definition) / definition.items.length;
+  return latestResult ? 1 : getAnsweredRatio(session, definition);
 }

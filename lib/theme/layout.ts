@@ -12,13 +12,13 @@ export const CORNERS = {
 
 export const MIN_TOUCH_SIZE = 48;
 export const BUTTON_HEIGHT = 52;
-const MAX_CONTENT_WIDTH = 560;
+const MAX_COLUMN_WIDTH = 560 + 2 * SPACING.md;
 
 /** A centered column with the screen gutter. */
 export const CONTENT_COLUMN: ViewStyle = {
   alignSelf: "center",
   width: "100%",
-  maxWidth: MAX_CONTENT_WIDTH + 2 * SPACING.md,
+  maxWidth: MAX_COLUMN_WIDTH,
   paddingHorizontal: SPACING.md,
 };
 
@@ -33,6 +33,8 @@ type WindowLayout = {
   isNarrow: boolean;
   /** The text is too large for columns side by side. */
   isSingleColumn: boolean;
+  /** The window is wider than the content column. */
+  isWide: boolean;
 };
 
 export function useWindowLayout(): WindowLayout {
@@ -41,5 +43,6 @@ export function useWindowLayout(): WindowLayout {
     isCompact: height / fontScale < COMPACT_MAX_HEIGHT,
     isNarrow: width / fontScale < NARROW_MAX_WIDTH,
     isSingleColumn: width / fontScale < SINGLE_COLUMN_MAX_WIDTH,
+    isWide: width > MAX_COLUMN_WIDTH,
   };
 }
