@@ -5,6 +5,7 @@ import { EmojiTile } from "@/components/ui/emoji-tile";
 import { MediaRow } from "@/components/ui/media-row";
 import { SplitRow } from "@/components/ui/split-row";
 import type { OccupationMatch } from "@/lib/domain/occupations";
+import { useWindowLayout } from "@/lib/theme/layout";
 
 import { TRAINING_LABELS } from "./training-labels";
 
@@ -13,10 +14,14 @@ type OccupationRowProps = { match: OccupationMatch };
 export function OccupationRow({
   match: { occupation, fitLabel, interests },
 }: OccupationRowProps): ReactElement {
+  const { isSingleColumn } = useWindowLayout();
   const hue = interests[0]?.hue;
   const interestText = interests.map(({ hint, label }) => hint ?? label).join(" + ");
   return (
-    <MediaRow isTopAligned leading={<EmojiTile emoji={occupation.emoji} hue={hue} />}>
+    <MediaRow
+      isTopAligned
+      leading={!isSingleColumn && <EmojiTile emoji={occupation.emoji} hue={hue} />}
+    >
       <SplitRow>
         <AppText variant="smallStrong">{occupation.title}</AppText>
         <AppText variant="captionStrong" tone="green">
