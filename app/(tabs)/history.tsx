@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 
 import { HistoryFilter } from "@/components/history/history-filter";
 import { HistoryList } from "@/components/history/history-list";
@@ -14,7 +14,8 @@ import { useAppActions } from "@/lib/state/store-context";
 export default function HistoryRoute(): ReactElement {
   const actions = useAppActions();
   const profile = useActiveProfile();
-  const results = useProfileResults();
+  // History stays mounted below a test, where its update must not delay the new result.
+  const results = useDeferredValue(useProfileResults());
   const [filterTestId, setFilterTestId] = useState<TestId | null>(null);
 
   const hasResults = results.length > 0;
