@@ -43,7 +43,7 @@ export function ScoreBar({
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
-  wrapped: { flexWrap: "wrap", rowGap: 0 },
+  wrapped: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0 },
   labels: {
     flexGrow: 1,
     flexShrink: 1,
